@@ -1,0 +1,67 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+/** What each folder of src/ may import, besides itself. */
+const MAY_IMPORT = {
+  engine: [],
+  theme: [],
+  locales: ['engine'],
+  widgets: ['engine', 'locales', 'theme'],
+  services: ['engine', 'widgets', 'theme'],
+  context: ['engine', 'locales', 'services', 'widgets'],
+  hooks: ['engine', 'context'],
+  components: ['engine', 'context', 'locales', 'theme'],
+  screens: ['engine', 'hooks', 'components', 'locales', 'theme'],
+};
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+    target: `./src/${folder}`,
+    from: './src',
+    except: [folder, ...allowed].map((name) => `./${name}`),
+  })),
+  { target: ['./src', './App.js', './index.js'], from: ['./dev', './test'] },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
+  expo,
+  {
+    settings: {
+      'import/resolver': {
+        node: {
+          paths: [`${__dirname}/src`],
+          extensions: ['.js', '.json', '.ios.js', '.android.js'],
+        },
+      },
+    },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['src/engine/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(?!\\.|unicode-segmenter/)', message: 'The engine is pure.' }] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length!=1]",
+          message: 'The engine is handed the time and the zone.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['*.js', 'dev/**', 'plugins/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);
