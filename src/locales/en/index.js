@@ -1,0 +1,5 @@
+export * from './common';
+export * from './home';
+export * from './schedule';
+export * from './settings';
+export * from './tools';
