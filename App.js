@@ -1,0 +1,65 @@
+import './src/theme/global.css';
+
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { QuestionDialog, Toast } from 'components';
+import { CalendarProvider } from 'context/CalendarContext';
+import { FeedbackProvider } from 'context/FeedbackContext';
+import { LanguageProvider } from 'context/LanguageContext';
+import { ServicesContext } from 'context/ServicesContext';
+import { StoreProvider, useAppStore, useStored } from 'context/StoreContext';
+import { TickProvider } from 'context/TickContext';
+import { Navigation } from 'screens/Navigation';
+import { TroubleScreen } from 'screens/trouble/TroubleScreen';
+
+export default function App({ services }) {
+  return (
+    <ServicesContext value={services}>
+      <StoreProvider>
+        <TickProvider>
+          <LanguageProvider>
+            <FeedbackProvider>
+              <GestureHandlerRootView>
+                <SafeAreaProvider>
+                  <StatusBar style="auto" />
+                  <Content />
+                  <QuestionDialog />
+                  <Toast />
+                </SafeAreaProvider>
+              </GestureHandlerRootView>
+            </FeedbackProvider>
+          </LanguageProvider>
+        </TickProvider>
+      </StoreProvider>
+    </ServicesContext>
+  );
+}
+
+function Content() {
+  const { open } = useAppStore();
+  const status = useStored((state) => state.status);
+  const isOnboarded = useStored((state) => state.settings?.onboarded);
+
+  useEffect(() => {
+    if (status !== 'opening') hideSplash();
+  }, [status]);
+
+  if (status === 'opening') return null;
+  if (status !== 'ready') return <TroubleScreen trouble={status} onRetry={open} />;
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} resetKeys={[isOnboarded]}>
+      <CalendarProvider>
+        <Navigation />
+      </CalendarProvider>
+    </ErrorBoundary>
+  );
+}
+
+function Crashed({ resetErrorBoundary }) {
+  return <TroubleScreen trouble="crashed" onRetry={resetErrorBoundary} />;
+}

@@ -1,0 +1,25 @@
+export { useCalendar } from 'context/CalendarContext';
+export { useFeedback } from 'context/FeedbackContext';
+export { useWords } from 'context/LanguageContext';
+export { useMotion } from 'context/motion';
+export { useIsMasked } from 'context/StoreContext';
+export { useTick } from 'context/TickContext';
+
+export { useCalculator } from './useCalculator';
+export { useCoinCount, useHalfwayDate } from './useCelebrations';
+export { useConfirmDelete } from './useConfirmDelete';
+export { useDayForm } from './useDayForm';
+export { useEquivalentForm, useFigureForm } from './useItemForms';
+export { useList } from './useList';
+export { useOnboarding } from './useOnboarding';
+export { useOverrideForm } from './useOverrideForm';
+export { usePayForm } from './usePayForm';
+export { usePaySinceOpening, useRunningSlack } from './usePaySince';
+export { usePhase, usePreview } from './usePhase';
+export { usePrivacyToggle } from './usePrivacyToggle';
+export { usePublicHolidays } from './usePublicHolidays';
+export { useReset } from './useReset';
+export { useScheduleForm } from './useScheduleForm';
+export { useSetting } from './useSetting';
+export { useSlackHistory } from './useSlackHistory';
+export { useSlackToggle } from './useSlackToggle';

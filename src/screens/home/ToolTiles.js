@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { Card, Gradient, Icon, Text, Touchable } from 'components';
+import { useWords } from 'hooks';
+
+const ICONS = { slack: 'fish', equivalents: 'cafe', compare: 'podium', calculator: 'calculator' };
+
+export function ToolTiles({ open }) {
+  const { t } = useWords();
+  return (
+    <Card className="flex-row flex-wrap gap-y-3 px-1 py-3.5">
+      {Object.entries(ICONS).map(([tool, icon]) => (
+        <Touchable
+          key={tool}
+          className="min-w-[22%] grow items-center gap-1.5 px-0.5"
+          onPress={open[tool]}
+          testID={`open-${tool}`}
+        >
+          <View className="h-11 w-11 items-center justify-center overflow-hidden rounded-input">
+            <Gradient name={tool} />
+            <Icon name={icon} size={22} tone="white" />
+          </View>
+          <Text variant="small">{t(`home.tiles.${tool}`)}</Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
