@@ -1,4 +1,4 @@
-// Draws the pictures in assets/ from the theme's colours.
+// Draws the app's icons from the theme's colours.
 
 import { readFileSync } from 'node:fs';
 
@@ -26,22 +26,23 @@ const SILHOUETTE = `<mask id="cut"><circle r="50" fill="white"/>${sign('black')}
 
 // Android crops an adaptive icon to its middle 61%.
 const PICTURES = {
-  icon: [1024, GROUND + scaled(0.64, COIN)],
-  'adaptive-background': [432, GROUND],
-  'adaptive-foreground': [432, scaled(0.46, COIN)],
-  'adaptive-monochrome': [432, scaled(0.46, SILHOUETTE)],
-  coin: [512, COIN],
+  'assets/icon.png': [1024, GROUND + scaled(0.64, COIN)],
+  'assets/adaptive-background.png': [432, GROUND],
+  'assets/adaptive-foreground.png': [432, scaled(0.46, COIN)],
+  'assets/adaptive-monochrome.png': [432, scaled(0.46, SILHOUETTE)],
+  'assets/coin.png': [512, COIN],
+  'dev/public/favicon.ico': [48, COIN],
 };
 
 async function draw() {
   const browser = await chromium.launch(LAUNCH_OPTIONS);
-  for (const [name, [size, shapes]] of Object.entries(PICTURES)) {
+  for (const [path, [size, shapes]] of Object.entries(PICTURES)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<style>
       @font-face { font-family: Mark; src: url(data:font/ttf;base64,${readFileSync(FONT, 'base64')}) }
       svg { position: fixed; inset: 0; font-family: Mark }
     </style><svg viewBox="-50 -50 100 100">${gradient('header')}${gradient('coin')}${shapes}</svg>`);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+    await page.screenshot({ path, type: 'png', omitBackground: true });
   }
   await browser.close();
 }

@@ -1,0 +1,1 @@
+// Jest cannot read CSS, so this empty module takes the stylesheet's place.
