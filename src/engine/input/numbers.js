@@ -2,6 +2,7 @@ const UNITS = /^(?:¥|rmb|cny)\s*|\s*(?:元|块钱?|¥|yuan|rmb|cny)$/g;
 const PERCENT = /\s*%$/;
 const POWERS_OF_TEN = { k: 3, 千: 3, w: 4, 万: 4, 百万: 6, 千万: 7, 亿: 8, 万亿: 12 };
 const NUMERAL = new RegExp(`^([\\d., ]+?) ?(${Object.keys(POWERS_OF_TEN).join('|')})?$`);
+const SPOKEN_TENTHS = /^(\d+)[万w](\d)千?$/; // 1万5 is 1.5万
 const MAX_LENGTH = 40;
 
 // Each captures the whole part, then the decimals. The first that fits wins.
@@ -24,7 +25,9 @@ export function parseHundredths(text, { min = 0, max, isOptional = false, isPerc
   if (typed === '') return isOptional ? { value: 0 } : refuse('empty');
   if (typed.length > MAX_LENGTH) return refuse('tooManyDigits');
 
-  const bare = tidy(typed).replace(isPercent ? PERCENT : UNITS, '');
+  const bare = tidy(typed)
+    .replace(isPercent ? PERCENT : UNITS, '')
+    .replace(SPOKEN_TENTHS, '$1.$2万');
   if (/^[-−–—] ?¥?[\d.,]/.test(bare)) return refuse('negative');
 
   const [, digits = '', multiplier] = bare.match(NUMERAL) ?? [];
