@@ -39,7 +39,7 @@ module.exports = {
       full: '9999px',
     },
     extend: {
-      fontFamily: { sans: [FONT_FAMILY, 'system-ui', 'sans-serif'] },
+      fontFamily: { sans: [FONT_FAMILY, 'Noto Color Emoji', 'system-ui', 'sans-serif'] },
       maxWidth: { page: '600px', dialog: '340px' },
     },
   },

@@ -82,9 +82,6 @@ async function overrides({ t, button, row, answer, back, openSetting }, visit) {
   await visit('overrides');
   await button(t('common.add')).click();
   await visit('add-override');
-  await row(t('overrides.chooseDate')).click();
-  await visit('date-picker');
-  await answer(t('common.close'));
   await back(3);
   await button(t('home.changeToday')).click();
   await visit('change-today');

@@ -32,7 +32,7 @@ const valuesOf = (fields) =>
 export function useCalculator() {
   const salaryFen = useStored(({ pay }) => (pay?.mode === 'monthly' ? pay.amountFen : undefined));
   const gross = useInput('grossFen', salaryFen);
-  const targetNet = useInput('targetNetFen');
+  const targetNet = useInput('targetNetFen', salaryFen);
   const deductionFields = [
     useInput('insuranceBasisPoints'),
     useInput('deductionFen'),

@@ -54,8 +54,7 @@ test('acceptance 6: Holiday override', async ({ app }) => {
   await app.onboard();
   await app.openSetting('Date overrides');
   await app.button('Add').click();
-  await app.row('Choose the date').click();
-  await app.answer(/^Wednesday, 13 January/);
+  await app.row('Wednesday, 13 January').click();
   await app.choice('Holiday').click();
   await app.save();
   await expect(app.text('Wed 13 Jan · Holiday')).toBeVisible();

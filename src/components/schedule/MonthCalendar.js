@@ -5,6 +5,7 @@ import { useWords } from 'context/LanguageContext';
 import { addMonths, datesInMonth, daysSinceMonday } from 'engine/time/dates';
 
 import { IconButton } from '../buttons/IconButton';
+import { Card } from '../cards/Card';
 import { Text } from '../text/Text';
 import { DayGrid } from './DayGrid';
 
@@ -15,7 +16,7 @@ export function MonthCalendar({ month, onChangeMonth, ...gridProps }) {
   const turn = (count) => () => onChangeMonth(addMonths(month, count));
 
   return (
-    <View className="px-3 pb-3 pt-1">
+    <Card className="px-3 pb-3 pt-1">
       <View className="flex-row items-center">
         <IconButton icon="chevron-back" label={t('overrides.previousMonth')} onPress={turn(-1)} />
         <Text variant="heading" role="heading" className="flex-1 text-center">
@@ -29,6 +30,6 @@ export function MonthCalendar({ month, onChangeMonth, ...gridProps }) {
         exceptionsOnly
         {...gridProps}
       />
-    </View>
+    </Card>
   );
 }

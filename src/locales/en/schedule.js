@@ -60,7 +60,7 @@ export const day = {
 
 export const holidays = {
   title: 'China’s public holidays',
-  on: 'With make-up workdays, through {{year}}',
+  on: 'Included through {{year}}',
   off: 'Not followed',
   missingYear:
     'Public holidays for {{year}} are not in this version, so that year follows your usual schedule. You can add them as date overrides.',
@@ -103,7 +103,6 @@ export const overrides = {
     swallowed: 'No hours left after the shift before it',
   },
   addTitle: 'Add a date',
-  chooseDate: 'Choose the date',
   replaces: 'This replaces the override that the date already has.',
   type: 'Kind of day',
   types: { holiday: 'Holiday', workday: 'Workday' },

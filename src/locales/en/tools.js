@@ -13,7 +13,7 @@ export const slack = {
   today: 'today · {{duration}}',
   thisMonth: 'this month · {{duration}}',
   history: 'History',
-  empty: { title: 'No slacking yet', message: 'Press Start the next time you drift off.' },
+  empty: { title: 'Nothing here yet', message: 'Each time you stop the timer, it is listed here.' },
   unreadable: 'Your history could not be read.',
 };
 

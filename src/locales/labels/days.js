@@ -7,7 +7,7 @@ import { hasHours } from 'engine/work/day';
 import { joinWithDots } from './marks';
 
 /** Words for a resolved work date. */
-export function dayLabels(t, { date, dateRange, hours }) {
+export function dayLabels(t, { date, dateRange, firstToLast, hours }) {
   const holidayName = (day) => t(`holidays.names.${day.holiday.name}`);
 
   /** Why the date is what it is. */
@@ -42,7 +42,7 @@ export function dayLabels(t, { date, dateRange, hours }) {
     );
     return {
       title: joinWithDots(dateRange(firstDate, lastDate), name),
-      subtitle: joinWithDots(origin, day.segments.length > 0 && hours(day.segments)),
+      subtitle: joinWithDots(origin, day.segments.length > 0 && firstToLast(day.segments)),
       warning: warning(day),
     };
   }

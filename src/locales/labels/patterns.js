@@ -9,11 +9,13 @@ export function patternLabels(t, { weekday }) {
   const range = ({ from, to }) =>
     `${toClockTime(from)}–${markNextDay(toClockTime(to), to >= MINUTES_PER_DAY)}`;
 
+  const firstToLast = (segments) => range(extentOf(segments));
+
   function hours(segments) {
     if (segments.length === 0) return t('states.rest');
-    if (!segments.every(isPaid)) return range(extentOf(segments));
+    if (!segments.every(isPaid)) return firstToLast(segments);
     if (segments.length <= 2) return rangesOf(segments).map(range).join(t('common.comma'));
-    return t('schedule.inSegments', { range: range(extentOf(segments)), count: segments.length });
+    return t('schedule.inSegments', { range: firstToLast(segments), count: segments.length });
   }
 
   const patternDay = ({ kind, position }, width) =>
@@ -41,5 +43,5 @@ export function patternLabels(t, { weekday }) {
       : t('schedule.hoursVary');
   }
 
-  return { hours, patternDay, pattern, usualHours };
+  return { firstToLast, hours, patternDay, pattern, usualHours };
 }

@@ -58,7 +58,7 @@ export const day = {
 
 export const holidays = {
   title: '法定节假日',
-  on: '含调休补班，已收录至 {{year}} 年',
+  on: '含调休，收录至 {{year}} 年',
   off: '不跟随',
   missingYear:
     '当前版本还没有 {{year}} 年的放假安排，这一年按平时的排班计算。你可以在“特殊日期”里自行添加。',
@@ -101,7 +101,6 @@ export const overrides = {
     swallowed: '时段全被前一个班占去了',
   },
   addTitle: '添加日期',
-  chooseDate: '选择日期',
   replaces: '这一天已经调整过，保存后会被替换。',
   type: '这一天',
   types: { holiday: '放假', workday: '上班' },

@@ -13,7 +13,7 @@ export const slack = {
   today: '今天 · {{duration}}',
   thisMonth: '本月 · {{duration}}',
   history: '摸鱼记录',
-  empty: { title: '还没摸过鱼', message: '下次走神的时候，记得点开始。' },
+  empty: { title: '还没有记录', message: '每摸完一次鱼，都会记在这里。' },
   unreadable: '摸鱼记录读取失败。',
 };
 

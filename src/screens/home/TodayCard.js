@@ -44,13 +44,13 @@ function Hours({ day, reason }) {
   return (
     <>
       <Timeline ranges={day.spans} extent={{ from: day.start, to: day.end }} marksNow />
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="caption">{start.time}</Text>
+        <Text variant="caption" className="w-32 grow text-center">
+          {joinWithDots(t('time.paid', { duration: labels.duration(day.paidSeconds) }), reason)}
+        </Text>
         <Text variant="caption">{markNextDay(end.time, end.date !== day.date)}</Text>
       </View>
-      <Text variant="caption" className="-mt-2">
-        {joinWithDots(t('time.paid', { duration: labels.duration(day.paidSeconds) }), reason)}
-      </Text>
     </>
   );
 }

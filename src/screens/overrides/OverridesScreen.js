@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import {
   Button,
-  Card,
   ExceptionRow,
   MissingYearNotice,
   MonthCalendar,
@@ -38,14 +37,8 @@ export function OverridesScreen({ navigation, route }) {
       title={t('overrides.title')}
       action={<Button variant="link" label={t('common.add')} onPress={add} />}
     >
-      <Card className="">
-        <MonthCalendar
-          month={month}
-          onChangeMonth={setMonth}
-          markedDate={today}
-          onPressDate={edit}
-        />
-      </Card>
+      <MonthCalendar month={month} onChangeMonth={setMonth} markedDate={today} onPressDate={edit} />
+
       <MissingYearNotice dates={dates} />
       <RowCard>
         <PublicHolidaysRow {...publicHolidays} />
