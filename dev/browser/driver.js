@@ -18,6 +18,8 @@ export function drive(page, language = 'en') {
   /** Starts the app, or starts it again, with its clock at a local time. */
   const launch = (now = '2027-01-11T10:00:00') => page.goto(`/?now=${now}`);
 
+  const runSql = (sql) => page.evaluate((script) => window.fenfall.runSql(script), sql);
+
   async function back(times = 1) {
     for (let count = 0; count < times; count += 1) await button(t('common.back')).click();
   }
@@ -81,6 +83,7 @@ export function drive(page, language = 'en') {
   const locators = { id, text, button, field, row, choice, toggle, segment, dialog };
   const steps = {
     launch,
+    runSql,
     back,
     answer,
     save,
