@@ -1,5 +1,6 @@
 // Every change to the stored data, for `store.commit`: each writes, and returns the new state.
 
+import { withOverride } from 'engine/schedule/plan';
 import { defaultEquivalents } from 'engine/tools/equivalents';
 import { defaultFigures } from 'engine/tools/figures';
 
@@ -13,14 +14,16 @@ export const setSchedule = (schedule) => async (tables) => {
   return { schedule };
 };
 
-export const setOverride = (override) => async (tables) => {
+export const setOverride = (override) => async (tables, state) => {
   await tables.saveOverride(override);
-  return { overrides: await tables.getOverrides() };
+  return { overrides: withOverride(state.overrides, override) };
 };
 
-export const removeOverride = (date) => async (tables) => {
+export const removeOverride = (date) => async (tables, state) => {
   await tables.deleteOverride(date);
-  return { overrides: await tables.getOverrides() };
+  const overrides = new Map(state.overrides);
+  overrides.delete(date);
+  return { overrides };
 };
 
 const setValues = (group) => (values) => async (tables, state) => {

@@ -5,6 +5,9 @@ import { SlackEntryRow } from './SlackEntryRow';
 import { SlackTotals } from './SlackTotals';
 import { TimerCard } from './TimerCard';
 
+// The timer and the totals fill most of the first viewport.
+const INITIAL_ROW_COUNT = 4;
+
 export function SlackScreen() {
   const { t } = useWords();
   const running = useRunningSlack();
@@ -35,6 +38,7 @@ export function SlackScreen() {
       above={above}
       below={below}
       items={entries}
+      initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={loadMore}
       renderRow={(entry, index) => (
         <SlackEntryRow

@@ -27,8 +27,15 @@ export const planTables = (db) => ({
     ),
 
   async getOverrides() {
-    const rows = await db.getAllAsync('SELECT * FROM overrides');
-    return new Map(rows.map((row) => [row.date, { ...row, segments: JSON.parse(row.segments) }]));
+    // One JSON string crosses to JavaScript several times faster than up to 10,000 rows do.
+    const { json } = await db.getFirstAsync(
+      'SELECT json_group_array(json_array(date, type, useWeekday, json(segments))) AS json FROM overrides',
+    );
+    const overrides = new Map();
+    for (const [date, type, useWeekday, segments] of JSON.parse(json)) {
+      overrides.set(date, { date, type, useWeekday, segments });
+    }
+    return overrides;
   },
 
   saveOverride: ({ date, type, useWeekday, segments }) =>
