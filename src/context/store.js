@@ -2,6 +2,7 @@ import { createStore } from 'zustand';
 
 import { DEFAULT_SCHEDULE } from 'engine/schedule/plan';
 import { isMainlandChina } from 'engine/schedule/publicCalendar';
+import { createQueue } from 'services/queue';
 import { isDamage, NewerDatabaseError } from 'services/storage/errors';
 
 const DEFAULT_SETTINGS = {
@@ -22,6 +23,8 @@ const DEFAULT_SETTINGS = {
  */
 export function createAppStore({ storage, clock, locale }) {
   const store = createStore(() => ({ status: 'opening' }));
+  // Serializes commits, so each one receives the state that the previous one produced.
+  const enqueueCommit = createQueue();
 
   async function readAll(tables) {
     const [pay, schedule, overrides, equivalents, figures, openSlack, calculator, settings] =
@@ -69,10 +72,11 @@ export function createAppStore({ storage, clock, locale }) {
     }
   }
 
-  /** Runs `work(tables, state)` as one transaction, then takes on the changes that it returns. */
-  async function commit(work) {
-    store.setState(await transact((tables) => work(tables, store.getState())));
-  }
+  /** Runs `change(tables, state)` in one transaction, then merges its result into the state. */
+  const commit = (change) =>
+    enqueueCommit(async () => {
+      store.setState(await transact((tables) => change(tables, store.getState())));
+    });
 
   const reset = () =>
     commit(async (tables) => {

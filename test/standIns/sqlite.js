@@ -1,26 +1,38 @@
 import initSqlJs from 'sql.js';
 
 /**
- * The part of expo-sqlite that the app uses, over real SQLite in memory. `file` holds the bytes
- * while the database is closed, and `beforeStatement` sees each statement and may throw.
+ * The part of expo-sqlite that the app uses, over real SQLite in memory. `file` is the database's
+ * bytes as of its last close. `beforeStatement` is called with each statement and may throw.
  */
-export function createTestSqlite(file) {
+export function createTestSqlite(initialBytes) {
+  let readBytes = () => initialBytes;
+
   const sqlite = {
-    file,
+    get file() {
+      return readBytes();
+    },
     beforeStatement() {},
     async openDatabaseAsync() {
       const { Database } = await initSqlJs();
-      return connect(new Database(sqlite.file && Uint8Array.from(sqlite.file)), sqlite);
+      const bytes = readBytes();
+      const database = new Database(bytes && Uint8Array.from(bytes));
+      return {
+        ...createQueryMethods(database, sqlite),
+        async closeAsync() {
+          // Lazy, because sql.js throws when it exports a corrupt database.
+          readBytes = () => database.export();
+        },
+      };
     },
     async deleteDatabaseAsync() {
-      sqlite.file = undefined;
+      readBytes = () => undefined;
     },
   };
   return sqlite;
 }
 
-function connect(database, sqlite) {
-  async function query(sql, params) {
+function createQueryMethods(database, sqlite) {
+  async function runQuery(sql, params) {
     sqlite.beforeStatement(sql);
     const [{ columns, values } = { values: [] }] = database.exec(sql, params);
     return values.map((row) =>
@@ -29,22 +41,19 @@ function connect(database, sqlite) {
   }
 
   return {
-    execAsync: query,
-    runAsync: query,
-    getAllAsync: query,
-    getFirstAsync: async (sql, params) => (await query(sql, params))[0] ?? null,
-    async withTransactionAsync(work) {
-      await query('BEGIN');
-      await work()
-        .then(() => query('COMMIT'))
-        .catch((error) => {
-          database.exec('ROLLBACK');
-          throw error;
-        });
-    },
-    async closeAsync() {
-      sqlite.file = database.export();
-      database.close();
+    execAsync: runQuery,
+    runAsync: runQuery,
+    getAllAsync: runQuery,
+    getFirstAsync: async (sql, params) => (await runQuery(sql, params))[0] ?? null,
+    async withTransactionAsync(task) {
+      await runQuery('BEGIN');
+      try {
+        await task();
+        await runQuery('COMMIT');
+      } catch (error) {
+        database.exec('ROLLBACK');
+        throw error;
+      }
     },
   };
 }
