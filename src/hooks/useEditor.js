@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useFeedback } from 'context/FeedbackContext';
 import { useWords } from 'context/LanguageContext';
@@ -16,16 +16,18 @@ export function useEditor({ fields = [], draft, isEdited = false, save, isStored
   const { confirm, showToast } = useFeedback();
   const { attempt, problem } = useAttempt(draft);
   const [isFinished, setFinished] = useState(false);
-
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+  const isSubmitScheduled = useRef(false);
 
   const hasEdits = isEdited || fields.some((field) => field.isEdited);
   usePreventRemove(hasEdits && !isFinished, async ({ data }) => {
     if (await confirm(t('common.discard', { returnObjects: true })))
       navigation.dispatch(data.action);
   });
+
+  // Declared after usePreventRemove, so that its listener sees `isFinished` before goBack runs.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
 
   async function finish(action, { message, checking }) {
     if (!(await attempt(action, checking))) return;
@@ -34,5 +36,17 @@ export function useEditor({ fields = [], draft, isEdited = false, save, isStored
   }
 
   const submit = () => finish(save, { message: isStored && t('common.saved'), checking: fields });
-  return { submit, finish, problem, hasEdits };
+
+  /** Submits after the next render, so that `save` sees a draft change made in the same event. */
+  function scheduleSubmit() {
+    isSubmitScheduled.current = true;
+  }
+
+  useEffect(() => {
+    if (!isSubmitScheduled.current) return;
+    isSubmitScheduled.current = false;
+    submit();
+  });
+
+  return { submit, scheduleSubmit, finish, problem };
 }

@@ -46,13 +46,22 @@ export function SegmentsEditor({ draft, onChange, problem, children }) {
   );
 }
 
-/** The way out of a refusal for equal start and end times. */
-export function FullDayOffer({ draft, onChange, problem }) {
+/** Shown for a `noLength` problem. Marks that segment as a 24-hour shift, then calls `onAccept`. */
+export function FullDayOffer({ draft, onChange, problem, onAccept }) {
   const { t } = useWords();
   if (problem?.code !== 'noLength') return null;
 
-  const accept = () => onChange(changeSegment(draft, problem.culprits[0].id, { isFullDay: true }));
+  function acceptOffer() {
+    onChange(changeSegment(draft, problem.culprits[0].id, { isFullDay: true }));
+    onAccept();
+  }
+
   return (
-    <Button variant="link" label={t('day.makeFullDay')} className="max-w-full" onPress={accept} />
+    <Button
+      variant="link"
+      label={t('day.makeFullDay')}
+      className="max-w-full"
+      onPress={acceptOffer}
+    />
   );
 }

@@ -19,7 +19,7 @@ export function OverrideEditorScreen({ route: { params } }) {
     <FormScreen
       title={picksDate ? t('overrides.addTitle') : labels.date(draft.date, 'long')}
       editor={editor}
-      remedy={<FullDayOffer {...editing} />}
+      remedy={<FullDayOffer {...editing} onAccept={editor.scheduleSubmit} />}
     >
       {picksDate && <DateChoice date={draft.date} onChange={(date) => change({ date })} />}
       {picksDate && isOverridden && <Notice message={t('overrides.replaces')} />}

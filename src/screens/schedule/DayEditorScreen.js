@@ -15,7 +15,7 @@ export function DayEditorScreen({ route: { params: day } }) {
       title={labels.patternDay(day)}
       editor={editor}
       saveLabel={t(day.kind === 'week' ? 'common.save' : 'common.done')}
-      remedy={<FullDayOffer {...editing} />}
+      remedy={<FullDayOffer {...editing} onAccept={editor.scheduleSubmit} />}
     >
       <DaySummary day={day} draft={draft} />
       <SegmentsEditor {...editing}>
