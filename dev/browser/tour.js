@@ -1,12 +1,16 @@
 /** Starting on Home, opens every other screen, sheet and dialog, and calls `visit(name)` at each. */
-export async function tour(app, visit) {
+export async function visitAllScreens(app, visit) {
   await visit('home');
-  for (const leg of [slack, equivalents, compare, calculator, settings, schedule, overrides]) {
-    await leg(app, visit);
-  }
+  await visitSlack(app, visit);
+  await visitEquivalents(app, visit);
+  await visitCompare(app, visit);
+  await visitCalculator(app, visit);
+  await visitSettings(app, visit);
+  await visitSchedule(app, visit);
+  await visitOverrides(app, visit);
 }
 
-async function slack({ t, id, button, back }, visit) {
+async function visitSlack({ t, id, button, back }, visit) {
   await id('open-slack').click();
   await id('slack-today').waitFor();
   await visit('slack');
@@ -17,7 +21,7 @@ async function slack({ t, id, button, back }, visit) {
   await visit('home-slacking');
 }
 
-async function equivalents({ t, id, answer, back }, visit) {
+async function visitEquivalents({ t, id, answer, back }, visit) {
   await id('open-equivalents').click();
   await id('equivalent').first().click({ trial: true });
   await visit('equivalents');
@@ -28,7 +32,7 @@ async function equivalents({ t, id, answer, back }, visit) {
   await back(2);
 }
 
-async function compare({ id, back }, visit) {
+async function visitCompare({ id, back }, visit) {
   await id('open-compare').click();
   await visit('compare');
   await id('figure').first().click();
@@ -36,7 +40,7 @@ async function compare({ id, back }, visit) {
   await back(2);
 }
 
-async function calculator({ page, t, id, back }, visit) {
+async function visitCalculator({ page, t, id, back }, visit) {
   await id('open-calculator').click();
   await visit('calculator');
   await page.getByRole('tab', { name: t('calculator.tabs.toGross') }).click();
@@ -44,7 +48,7 @@ async function calculator({ page, t, id, back }, visit) {
   await back();
 }
 
-async function settings({ t, id, button, row, answer, back }, visit) {
+async function visitSettings({ t, id, button, row, answer, back }, visit) {
   await id('open-settings').click();
   await visit('settings');
   await button(t('settings.reset')).click();
@@ -55,7 +59,7 @@ async function settings({ t, id, button, row, answer, back }, visit) {
   await back(2);
 }
 
-async function schedule({ t, labels, button, row, choice, answer, back, openSetting }, visit) {
+async function visitSchedule({ t, labels, button, row, choice, answer, back, openSetting }, visit) {
   await openSetting(t('schedule.title'));
   await visit('schedule');
   await row(labels.weekday(5)).click();
@@ -76,7 +80,7 @@ async function schedule({ t, labels, button, row, choice, answer, back, openSett
   await back();
 }
 
-async function overrides({ t, button, row, answer, back, openSetting }, visit) {
+async function visitOverrides({ t, button, back, openSetting }, visit) {
   await openSetting(t('overrides.title'));
   await button(t('overrides.nextMonth')).click();
   await visit('overrides');

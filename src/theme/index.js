@@ -1,6 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
 import { GRADIENTS, PALETTES } from './palette';
+
+const LARGE_FONT_SCALE = 1.3;
 
 export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
 
@@ -8,3 +10,6 @@ export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
 export const usePalette = () => PALETTES[useScheme()];
 
 export const useGradient = (name) => GRADIENTS[useScheme()][name];
+
+/** Whether the system font scale is large enough that grids need fewer columns. */
+export const useIsLargeText = () => useWindowDimensions().fontScale >= LARGE_FONT_SCALE;

@@ -4,7 +4,6 @@ import { TextInput, View } from 'react-native';
 import { useWords } from 'context/LanguageContext';
 import { useIsMasked } from 'context/StoreContext';
 import { MASK } from 'engine/pay/moneyText';
-import { usePalette } from 'theme';
 
 import { useAnnouncement } from '../cards/Notice';
 import { Text } from '../text/Text';
@@ -25,7 +24,6 @@ export function Field({
   ...inputProps
 }) {
   const { t } = useWords();
-  const palette = usePalette();
   const isMasked = useIsMasked();
   const [isFocused, setFocused] = useState(false);
 
@@ -54,7 +52,7 @@ export function Field({
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
-            className={`w-0 grow px-0 py-2 font-sans font-bold text-ink outline-none ${INPUT_TYPE[variant]} ${isLarge ? 'min-h-14' : 'min-h-11'}`}
+            className={`w-0 grow px-0 py-2 font-sans font-bold text-ink placeholder:text-muted web:outline-none ${INPUT_TYPE[variant]} ${isLarge ? 'min-h-14' : 'min-h-11'}`}
             value={isHidden ? MASK : field.text}
             onChangeText={field.setText}
             onFocus={() => setFocused(true)}
@@ -65,7 +63,6 @@ export function Field({
             autoCorrect={false}
             autoComplete="off"
             returnKeyType="done"
-            placeholderTextColor={palette.muted}
             {...inputProps}
           />
           {suffix && affix(suffix)}

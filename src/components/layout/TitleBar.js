@@ -20,7 +20,7 @@ export function TitleBar({ title, action }) {
           onPress={() => navigation.goBack()}
         />
       </View>
-      <Text variant="heading" role="heading" className="flex-1 text-center">
+      <Text variant="heading" role="heading" className="min-w-0 flex-1 text-center">
         {title}
       </Text>
       <View className="min-w-11">{action}</View>

@@ -42,15 +42,17 @@ function Panel({ title, lead, action, footer, isOpen, onClose, children }) {
         <GestureDetector gesture={dragDown}>
           <View collapsable={false} className="gap-2 pb-2 pl-4 pr-2 pt-2.5">
             <View className="h-1 w-10 self-center rounded-full bg-line" />
-            <View className="flex-row items-center gap-1">
-              <View className="flex-1">
+            <View className="flex-row flex-wrap-reverse items-center">
+              <View className="max-w-full grow">
                 {lead}
                 <Text variant="title" role="heading">
                   {title}
                 </Text>
               </View>
-              {action}
-              <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+              <View className="ml-auto flex-row items-center gap-1">
+                {action}
+                <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+              </View>
             </View>
           </View>
         </GestureDetector>

@@ -5,7 +5,7 @@ import { Row } from '../cards/Row';
 import { Text } from '../text/Text';
 import { DAY_LOOKS } from './dayLooks';
 
-/** A holiday, a make-up day or a date with its own hours, as `exceptionsAmong` gives it. */
+/** A holiday, a make-up day or a date with its own hours, as `exceptionsOn` gives it. */
 export function ExceptionRow({ exception, onPress }) {
   const { labels } = useWords();
   const { title, subtitle, warning } = labels.exception(exception);

@@ -26,7 +26,7 @@ export function Money({ amount, kind, phrase = (text) => text, isBig = false, ..
 
   if (isBig) return <BigFigure text={text} {...textProps} />;
   return (
-    <Text tabular={isLive(amount)} {...textProps}>
+    <Text className="max-w-full" tabular={isLive(amount)} {...textProps}>
       {isLive(amount) ? <Ticking text={text} /> : text()}
     </Text>
   );
@@ -37,7 +37,7 @@ export function Private({ text, ...textProps }) {
   const isMasked = useIsMasked();
   const shown = isLive(text) ? <Ticking text={text} /> : text;
   return (
-    <Text tabular={isLive(text)} {...textProps}>
+    <Text className="max-w-full" tabular={isLive(text)} {...textProps}>
       {isMasked ? MASK : shown}
     </Text>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Footnote, MoneyField, Page, SectionTitle } from 'components';
 import { CALCULATOR_INPUTS } from 'engine/tools/tax';
 import { useWords } from 'hooks';
+import { useIsLargeText } from 'theme';
 
 import { PayslipCard } from './PayslipCard';
 import { SavingsCard } from './SavingsCard';
@@ -23,8 +24,22 @@ const AS_PERCENT = { prefix: null, suffix: '%' };
 export function CalculatorTab({ direction, payFields, spendingFields, payslip, savingsFen }) {
   const { t } = useWords();
   const testIDs = TEST_IDS[direction];
+  return (
+    <Page>
+      <PayslipCard direction={direction} payslip={payslip} testIDs={testIDs} />
+      <FieldGrid fields={payFields} widthClass="w-[44%] min-w-[8rem]" testIDs={testIDs} />
+      <SectionTitle>{t('calculator.spending')}</SectionTitle>
+      <FieldGrid fields={spendingFields} widthClass="w-[28%] min-w-[5.5rem]" testIDs={testIDs} />
+      <SavingsCard savingsFen={savingsFen} netFen={payslip?.netFen} testID={testIDs.savings} />
+      <Footnote>{t('calculator.footnote')}</Footnote>
+    </Page>
+  );
+}
 
-  const fieldGrid = (fields, width) => (
+function FieldGrid({ fields, widthClass, testIDs }) {
+  const { t } = useWords();
+  const isLargeText = useIsLargeText();
+  return (
     <View className="flex-row flex-wrap gap-3">
       {fields.map((field) => (
         <MoneyField
@@ -32,22 +47,11 @@ export function CalculatorTab({ direction, payFields, spendingFields, payslip, s
           field={field}
           label={t(`calculator.fields.${field.name}`)}
           placeholder="0"
-          className={`grow ${width}`}
+          className={`grow ${isLargeText ? 'w-full' : widthClass}`}
           testID={testIDs[field.name]}
           {...(CALCULATOR_INPUTS[field.name].isPercent && AS_PERCENT)}
         />
       ))}
     </View>
-  );
-
-  return (
-    <Page>
-      <PayslipCard direction={direction} payslip={payslip} testIDs={testIDs} />
-      {fieldGrid(payFields, 'w-[44%] min-w-[8rem]')}
-      <SectionTitle>{t('calculator.spending')}</SectionTitle>
-      {fieldGrid(spendingFields, 'w-[28%] min-w-[5.5rem]')}
-      <SavingsCard savingsFen={savingsFen} netFen={payslip?.netFen} testID={testIDs.savings} />
-      <Footnote>{t('calculator.footnote')}</Footnote>
-    </Page>
   );
 }

@@ -61,7 +61,7 @@ function Welcome() {
           {t('common.appName')}
         </Text>
       </View>
-      <Text variant="hero" tone="white" role="heading">
+      <Text variant="hero" tone="white" role="heading" maxFontSizeMultiplier={1.4}>
         {t('onboarding.headline')}
       </Text>
       <Text tone="white">{t('onboarding.promise')}</Text>
