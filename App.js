@@ -1,5 +1,7 @@
 import './src/theme/global.css';
 
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -11,6 +13,7 @@ import { QuestionDialog, Toast } from 'components';
 import { CalendarProvider } from 'context/CalendarContext';
 import { FeedbackProvider } from 'context/FeedbackContext';
 import { LanguageProvider } from 'context/LanguageContext';
+import { OutsideProvider } from 'context/OutsideContext';
 import { ServicesContext } from 'context/ServicesContext';
 import { StoreProvider, useAppStore, useStored } from 'context/StoreContext';
 import { TickProvider } from 'context/TickContext';
@@ -27,7 +30,10 @@ export default function App({ services }) {
               <GestureHandlerRootView>
                 <SafeAreaProvider>
                   <StatusBar style="auto" />
-                  <Content />
+                  <OutsideProvider>
+                    <Content />
+                  </OutsideProvider>
+                  <SplashController />
                   <QuestionDialog />
                   <Toast />
                 </SafeAreaProvider>
@@ -45,10 +51,6 @@ function Content() {
   const status = useStored((state) => state.status);
   const isOnboarded = useStored((state) => state.settings?.onboarded);
 
-  useEffect(() => {
-    if (status !== 'opening') hideSplash();
-  }, [status]);
-
   if (status === 'opening') return null;
   if (status !== 'ready') return <TroubleScreen trouble={status} onRetry={open} />;
   return (
@@ -58,6 +60,19 @@ function Content() {
       </CalendarProvider>
     </ErrorBoundary>
   );
+}
+
+/** Keeps the splash screen up until the first screen can be displayed with its icons. */
+function SplashController() {
+  const isOpening = useStored((state) => state.status === 'opening');
+  const [isFontLoaded, fontError] = useFonts(Ionicons.font);
+  const isReady = !isOpening && (isFontLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  return null;
 }
 
 function Crashed({ resetErrorBoundary }) {

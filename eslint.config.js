@@ -8,7 +8,7 @@ const MAY_IMPORT = {
   theme: [],
   locales: ['engine'],
   widgets: ['engine', 'locales', 'theme'],
-  services: ['engine', 'widgets', 'theme'],
+  services: ['engine', 'locales', 'widgets', 'theme'],
   context: ['engine', 'locales', 'services', 'widgets'],
   hooks: ['engine', 'context'],
   components: ['engine', 'context', 'locales', 'theme'],
@@ -23,6 +23,13 @@ const zones = [
   })),
   { target: ['./src', './App.js', './index.js'], from: ['./dev', './test'] },
 ];
+
+/** The @expo/ui views and modifiers that the iOS layouts use. Their runtime defines them globally. */
+const LAYOUT_GLOBALS = `
+  HStack Image Spacer Text VStack ZStack
+  accessibilityHidden activityBackgroundTint background containerBackground font foregroundStyle
+  frame lineLimit minimumScaleFactor monospacedDigit multilineTextAlignment padding shapes widgetURL
+`.match(/\w+/g);
 
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', 'test-results/']),
@@ -58,6 +65,13 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['src/widgets/ios/**'],
+    languageOptions: {
+      globals: Object.fromEntries(LAYOUT_GLOBALS.map((name) => [name, 'readonly'])),
+    },
+    rules: { 'react/jsx-no-undef': ['error', { allowGlobals: true }] },
   },
   {
     files: ['*.js', 'dev/**', 'plugins/**', 'test/**'],

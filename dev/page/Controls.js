@@ -4,6 +4,8 @@ import { finishOnboarding, setPay, together } from 'context/changes';
 import { languageFor, wordsIn } from 'locales';
 
 import { SAMPLE_PLANS } from '../samplePlans';
+import { changeSystemSetting } from '../standIns/system';
+import { SystemControls } from './SystemControls';
 
 const SPEEDS = [1, 10, 60, 600];
 
@@ -13,7 +15,7 @@ export function Controls({ services: { clock, storage, locale }, relaunch }) {
 
   function jumpTo(localTime) {
     setSetTo(localTime);
-    clock.setTime(localTime);
+    changeSystemSetting(() => clock.setTime(localTime));
   }
 
   function runAt(chosen) {
@@ -66,6 +68,8 @@ export function Controls({ services: { clock, storage, locale }, relaunch }) {
           </button>
         ))}
       </div>
+
+      <SystemControls />
     </aside>
   );
 }

@@ -1,4 +1,4 @@
-import { useReducer } from 'react';
+import { lazy, Suspense, useReducer } from 'react';
 import { createPortal } from 'react-dom';
 import { useWindowDimensions } from 'react-native';
 
@@ -8,13 +8,26 @@ import { Controls } from './Controls';
 
 const WIDE = 600;
 
+// A separate chunk, which a narrow page never loads.
+const OutsidePanel = lazy(() => import('./OutsidePanel'));
+
 export function DevPage() {
   const isWide = useWindowDimensions().width >= WIDE;
   const [launches, relaunch] = useReducer((count) => count + 1, 0);
+
+  const panels = (
+    <>
+      <Controls services={services} relaunch={relaunch} />
+      <Suspense>
+        <OutsidePanel clock={services.clock} />
+      </Suspense>
+    </>
+  );
+
   return (
     <>
       <App key={launches} services={services} />
-      {isWide && createPortal(<Controls services={services} relaunch={relaunch} />, document.body)}
+      {isWide && createPortal(panels, document.body)}
     </>
   );
 }

@@ -23,12 +23,13 @@ body {
 /* The app and its sheets are the body's divs. With the controls showing, each becomes the phone. */
 body:has(> .controls) {
   --phone-height: min(844px, 100vh - 48px);
-  --phone-left: max(190px, 50vw - 195px);
+  --phone-left: clamp(190px, 100vw - 784px, 50vw - 195px);
+  overflow-x: auto;
   background: var(--offTint);
 }
 
 body:has(> .controls) > div:not(:empty) {
-  position: fixed;
+  position: absolute;
   top: calc(50vh - var(--phone-height) / 2);
   left: var(--phone-left);
   width: 390px;
@@ -44,7 +45,7 @@ body:has(> .controls) > #root {
 }
 
 .panel {
-  position: fixed;
+  position: absolute;
   top: calc(50vh - var(--phone-height) / 2);
   max-height: var(--phone-height);
   overflow-y: auto;
@@ -96,4 +97,108 @@ body:has(> .controls) > #root {
 .panel .buttons > [aria-pressed='true'] {
   background: var(--primary);
   color: var(--onPrimary);
+}
+
+body:has(.background-toggle[aria-pressed='true']) > div {
+  opacity: 0.35;
+  pointer-events: none;
+}
+
+.outside {
+  left: calc(var(--phone-left) + 390px + 32px);
+  box-sizing: content-box;
+  width: 338px;
+  padding-right: 16px;
+}
+
+.outside > h2:first-child {
+  margin-top: 0;
+}
+
+.surfaces {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 10px;
+}
+
+.surface {
+  display: grid;
+  overflow: hidden;
+  border-radius: 22px;
+  line-height: 1.25;
+  text-align: start;
+}
+
+.widget {
+  width: 158px;
+  height: 158px;
+}
+
+.widget.medium {
+  width: 100%;
+}
+
+.widget-note {
+  flex: 1;
+  padding-left: 8px;
+}
+
+.empty-slot {
+  padding: 32px;
+  border: 1px dashed var(--switchOff);
+  border-radius: 22px;
+  text-align: center;
+}
+
+.island {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 37px;
+  border-radius: 36px;
+  background: black;
+  line-height: 1.15;
+}
+
+.island.compact {
+  width: 230px;
+  margin-left: auto;
+  padding: 0 14px 0 7px;
+}
+
+.island.minimal {
+  justify-content: center;
+  width: 37px;
+  margin-right: auto;
+}
+
+.island.expanded {
+  row-gap: 6px;
+  width: 100%;
+  padding: 16px 18px 18px;
+}
+
+.h-stack,
+.v-stack {
+  display: flex;
+}
+
+.v-stack {
+  flex-direction: column;
+}
+
+.z-stack {
+  display: grid;
+  place-content: center;
+}
+
+.spacer {
+  flex: 1;
+}
+
+/* In SwiftUI, a stack that holds a Spacer takes all the width that it is offered. */
+:is(.h-stack, .v-stack):has(.spacer) {
+  width: 100%;
 }

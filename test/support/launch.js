@@ -8,6 +8,8 @@ import { deviceTimePicker } from 'services/timePicker';
 import App from '../../App';
 import { createTestAppState } from '../standIns/appState';
 import { createTestClock } from '../standIns/clock';
+import { createTestHomeLink } from '../standIns/homeLink';
+import { createTestLiveCard } from '../standIns/liveCard';
 import { createMemoryStorage } from '../standIns/memoryStorage';
 import { inShanghai, SALARY } from './plans';
 
@@ -18,6 +20,9 @@ export const createServices = ({ at = '2027-01-11 10:00', ...replaced } = {}) =>
   locale: { languages: () => ['en'], region: () => 'GB' },
   haptics: { tap: jest.fn() },
   timePicker: deviceTimePicker,
+  liveCard: createTestLiveCard(),
+  homeLink: createTestHomeLink(),
+  storeSnapshot: jest.fn(),
   ...replaced,
 });
 

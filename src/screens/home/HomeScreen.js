@@ -2,13 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { HeroScreen, RatesCard } from 'components';
-import { useCalendar, usePhase } from 'hooks';
+import { useCalendar, useHomeLink, usePhase } from 'hooks';
 
 import { EquivalentsSheet } from '../equivalents/EquivalentsSheet';
 import { AmountCard } from './AmountCard';
 import { DaysAhead } from './DaysAhead';
 import { Greeting } from './Greeting';
 import { HalfwayConfetti } from './HalfwayConfetti';
+import { LiveCardOffer } from './LiveCardOffer';
 import { RunningSlackCard } from './RunningSlackCard';
 import { TodayCard } from './TodayCard';
 import { ToolTiles } from './ToolTiles';
@@ -18,6 +19,12 @@ export function HomeScreen({ navigation }) {
   const { plan } = useCalendar();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const isInView = useIsFocused() && !isSheetOpen;
+
+  // Home stays mounted under every other screen. An edited form still asks before it is popped.
+  useHomeLink(() => {
+    setSheetOpen(false);
+    if (!navigation.isFocused()) navigation.popToTop();
+  });
 
   const open = {
     slack: () => navigation.navigate('Slack'),
@@ -40,6 +47,7 @@ export function HomeScreen({ navigation }) {
         <RunningSlackCard onPress={open.slack} />
         <TodayCard phase={phase} />
         {plan.pay && <RatesCard phase={phase} testIDs={{ daily: 'daily-pay' }} />}
+        {plan.pay && <LiveCardOffer />}
         <DaysAhead phase={phase} />
       </HeroScreen>
       <EquivalentsSheet day={phase.day} isOpen={isSheetOpen} onClose={() => setSheetOpen(false)} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, Money, Row, RowCard, Screen, SectionTitle, SwitchRow } from 'components';
+import { Button, Icon, Money, Row, RowCard, Screen, SectionTitle, SwitchRow } from 'components';
 import { paidSecondsOf, patternOf } from 'engine/schedule/pattern';
 import { fromFen } from 'engine/pay/money';
-import { useCalendar, useReset, useSetting, useWords } from 'hooks';
+import { useCalendar, useLiveCard, useReset, useSetting, useWords } from 'hooks';
 import { joinWithDots } from 'locales/labels/marks';
 
 import { OverridesLink } from '../overrides/OverridesLink';
@@ -16,9 +16,7 @@ export function SettingsScreen() {
       <SectionTitle>{t('settings.work')}</SectionTitle>
       <WorkRows />
       <SectionTitle>{t('settings.privacy')}</SectionTitle>
-      <RowCard>
-        <SettingRow name="privacyDefault" icon="eye-off-outline" tone="rest" />
-      </RowCard>
+      <PrivacyRows />
       <SectionTitle>{t('settings.feel')}</SectionTitle>
       <RowCard>
         <SettingRow name="haptics" icon="pulse-outline" tone="lunch" />
@@ -62,6 +60,46 @@ function WorkRows() {
         onPress={() => navigation.navigate('Schedule')}
       />
       <OverridesLink />
+    </RowCard>
+  );
+}
+
+function PrivacyRows() {
+  const { t } = useWords();
+  const { isEnabled, isBlocked, blockedMessage, enable, disable, openSettings } = useLiveCard();
+  const hideOnBackground = useSetting('hideLiveOnBackground');
+  return (
+    <RowCard>
+      <SettingRow name="privacyDefault" icon="eye-off-outline" tone="rest" />
+      {isBlocked ? (
+        <Row
+          role="link"
+          icon="notifications-off-outline"
+          tone="lunch"
+          title={blockedMessage}
+          subtitle={t('liveCard.blockedHint')}
+          accessory={<Icon name="open-outline" size={18} tone="primary" />}
+          onPress={openSettings}
+        />
+      ) : (
+        <SwitchRow
+          icon="phone-portrait-outline"
+          tone="rest"
+          title={t('liveCard.title')}
+          subtitle={t('liveCard.description')}
+          isOn={isEnabled}
+          onChange={isEnabled ? disable : enable}
+        />
+      )}
+      {!isBlocked && (
+        <SwitchRow
+          icon="exit-outline"
+          tone="rest"
+          title={t('liveCard.hideOnBackground')}
+          subtitle={t('liveCard.hideOnBackgroundHint')}
+          {...hideOnBackground}
+        />
+      )}
     </RowCard>
   );
 }

@@ -1,0 +1,3 @@
+import { FenfallNative } from './nativeModule';
+
+export const storeSnapshot = (json) => FenfallNative.storeSnapshot(json);
