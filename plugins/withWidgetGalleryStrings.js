@@ -28,6 +28,8 @@ module.exports = function withWidgetGalleryStrings(config) {
       groupName: TARGET_NAME,
       isBuildFile: true,
     });
+    // hasFile returns the file reference. The xcode package does not know this extension's type.
+    project.hasFile(CATALOG_NAME).lastKnownFileType = 'text.json.xcstrings';
     return modConfig;
   });
 };

@@ -50,10 +50,7 @@ export function PayWidget(props, environment) {
   const renderState = () => (
     <HStack
       spacing={5}
-      modifiers={[
-        padding({ horizontal: 10, vertical: 6 }),
-        background(badge, shapes.capsule()),
-      ]}
+      modifiers={[padding({ horizontal: 10, vertical: 6 }), background(badge, shapes.capsule())]}
     >
       <Image systemName={props.stateSymbol} size={12} modifiers={[accessibilityHidden()]} />
       <Text modifiers={[font({ size: 13, weight: 'bold' }), lineLimit(1)]}>{props.stateLabel}</Text>

@@ -1,0 +1,37 @@
+// Inspects the export in dist/. `npm run test:bundles` builds it first, which is too slow for Jest.
+
+const assert = require('node:assert/strict');
+const { readFileSync, statSync } = require('node:fs');
+const { test } = require('node:test');
+
+const MAX_EXPORT_BYTES = 6_300_000;
+
+const readJson = (path) => JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
+
+for (const [platform, excludedLibrary] of [
+  ['ios', 'react-native-notify-kit'],
+  ['android', 'expo-widgets'],
+]) {
+  const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
+  const { sources } = readJson(`${bundle}.map`);
+  const findSources = (prefix) => sources.filter((path) => path.startsWith(prefix));
+
+  test(`the ${platform} bundle has only its own live card service`, () => {
+    assert.deepEqual(findSources('/src/services/liveCard'), [
+      `/src/services/liveCard.${platform}.js`,
+    ]);
+  });
+
+  for (const directory of ['/dev/', '/test/', `/node_modules/${excludedLibrary}/`]) {
+    test(`the ${platform} bundle has nothing from ${directory}`, () => {
+      assert.deepEqual(findSources(directory), []);
+    });
+  }
+
+  test(`the ${platform} export is at most ${MAX_EXPORT_BYTES} bytes`, (context) => {
+    const paths = [bundle, ...new Set(assets.map(({ path }) => path))];
+    const totalBytes = paths.reduce((sum, path) => sum + statSync(`dist/${path}`).size, 0);
+    context.diagnostic(`${totalBytes} bytes`);
+    assert.ok(totalBytes <= MAX_EXPORT_BYTES);
+  });
+}
