@@ -3,7 +3,7 @@ import { buildSnapshot } from 'widgets/snapshot';
 import { subscribeToInputs } from './inputs';
 
 /** Keeps the write out of the first frame, and out of the screen transition that follows a save. */
-export const WRITE_DELAY_MS = 500;
+const WRITE_DELAY_MS = 500;
 
 /** Calls `storeSnapshot(json)` after each change of inputs. Returns a function that stops it. */
 export function startSnapshotWriter(storeSnapshot, sources) {

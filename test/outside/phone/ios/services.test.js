@@ -47,6 +47,14 @@ test('update changes the props and keeps the stale date', async () => {
   ]);
 });
 
+test('update replaces an activity that iOS ended after 8 hours', async () => {
+  await deviceLiveCard.start(CONTENT);
+  const [activity] = system.activities;
+  activity.isEnded = true;
+  await deviceLiveCard.update(createCardContent('2027-01-11 17:00'));
+  expect([...system.activities]).toMatchObject([{ props: { amount: '¥875.00' }, isEnded: false }]);
+});
+
 test.each([
   ['is running', false],
   ['iOS ended after 8 hours', true],
