@@ -10,7 +10,7 @@ for (const [platform, excludedLibrary] of [
   ['ios', 'react-native-notify-kit'],
   ['android', 'expo-widgets'],
 ]) {
-  const { bundle, assets } = readJson('metadata.json').fileMetadata[platform];
+  const { bundle } = readJson('metadata.json').fileMetadata[platform];
   const { sources } = readJson(`${bundle}.map`);
   const findSources = (prefix) => sources.filter((path) => path.startsWith(prefix));
 

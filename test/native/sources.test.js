@@ -2,6 +2,7 @@
 
 import { readFileSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 
 import { XML } from 'expo/config-plugins';
 import { Language, Parser } from 'web-tree-sitter';
@@ -32,6 +33,8 @@ describe.each([
   let parser;
 
   beforeAll(async () => {
+    // Optimising the Swift grammar's WebAssembly would delay the process's exit by several seconds.
+    setFlagsFromString('--liftoff-only');
     await Parser.init();
     const grammarPath = require.resolve(`tree-sitter-wasms/out/tree-sitter-${language}.wasm`);
     parser = new Parser().setLanguage(await Language.load(readFileSync(grammarPath)));
