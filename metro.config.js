@@ -1,5 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const withStyles = require('./metro.nativewind');
+const applySharedConfig = require('./metro.shared');
 
-module.exports = withStyles(getDefaultConfig(__dirname));
+module.exports = applySharedConfig(getDefaultConfig(__dirname));

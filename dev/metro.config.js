@@ -2,10 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const withStyles = require('../metro.nativewind');
+const applySharedConfig = require('../metro.shared');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push('wasm');
 
-module.exports = withStyles(config);
+module.exports = applySharedConfig(config);
