@@ -8,8 +8,15 @@ import { fromEpochDay, SECONDS_PER_DAY, toEpochDay } from './dates';
 const DATE_FIELDS = { year: 'numeric', month: 'numeric', day: 'numeric' };
 const TIME_FIELDS = { hour: 'numeric', minute: 'numeric', second: 'numeric', hour12: false };
 
+function createFormatter(timeZone) {
+  // Hermes on iOS rejects a zone alias such as Asia/Kolkata, even as the device's own zone, until
+  // a formatter without `timeZone` has registered it (facebook/hermes#846).
+  Intl.DateTimeFormat('en-US');
+  return new Intl.DateTimeFormat('en-US', { timeZone, ...DATE_FIELDS, ...TIME_FIELDS });
+}
+
 const rulesOf = remember((timeZone) => {
-  const formatter = new Intl.DateTimeFormat('en-US', { timeZone, ...DATE_FIELDS, ...TIME_FIELDS });
+  const formatter = createFormatter(timeZone);
 
   /** What the wall clock reads, as seconds since it read 1970-01-01 00:00. */
   function wallSecondsAt(instant) {
