@@ -5,6 +5,11 @@ body {
   color-scheme: light dark;
 }
 
+/* The CSS minifier also applies Tailwind's placeholder grey to the empty input itself. */
+#root input:placeholder-shown {
+  color: var(--ink);
+}
+
 .time-picker {
   margin: 16px 0;
   padding: 12px 20px;
