@@ -1,5 +1,6 @@
 // First, because NativeWind throws under the dev server if its runtime loads before the stylesheet.
 import '../src/theme/global.css';
+import './page/idleCallbackTimeout';
 
 import { registerRootComponent } from 'expo';
 import * as sqlite from 'expo-sqlite';

@@ -13,7 +13,6 @@ export { ProblemNotice } from './cards/ProblemNotice';
 export { Row } from './cards/Row';
 export { Stat, Stats } from './cards/Stats';
 export { SwipeRow } from './cards/SwipeRow';
-export { Tile } from './cards/Tile';
 
 export { Field, MoneyField } from './inputs/Field';
 export { RadioRow } from './inputs/RadioRow';

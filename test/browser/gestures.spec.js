@@ -1,3 +1,4 @@
+import { SEED_SQL } from '../../dev/bench/datasets';
 import { expect, test } from './fixtures';
 
 const MOVE_COUNT = 12;
@@ -74,4 +75,16 @@ test('dragging a sheet down closes it', async ({ app }) => {
   await app.id('earned-today').tap();
   await dragByTouch(app.dialog.getByRole('heading'), { deltaY: 150 });
   await expect(app.id('equivalent')).toHaveCount(0);
+});
+
+test('the sheet scrolls to the last of 200 equivalents', async ({ app, page }) => {
+  await app.runSql(SEED_SQL.largeLists);
+  await app.launch();
+  await app.id('open-equivalents').tap();
+  await app.id('equivalent').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    expect(await app.text('Item 200').count()).toBe(1);
+  }).toPass({ intervals: [100], timeout: 60_000 });
 });
