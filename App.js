@@ -13,7 +13,7 @@ import { QuestionDialog, Toast } from 'components';
 import { CalendarProvider } from 'context/CalendarContext';
 import { FeedbackProvider } from 'context/FeedbackContext';
 import { LanguageProvider } from 'context/LanguageContext';
-import { OutsideProvider } from 'context/OutsideContext';
+import { SystemSurfacesProvider } from 'context/SystemSurfacesContext';
 import { ServicesContext } from 'context/ServicesContext';
 import { StoreProvider, useAppStore, useStored } from 'context/StoreContext';
 import { TickProvider } from 'context/TickContext';
@@ -30,9 +30,9 @@ export default function App({ services }) {
               <GestureHandlerRootView>
                 <SafeAreaProvider>
                   <StatusBar style="auto" />
-                  <OutsideProvider>
+                  <SystemSurfacesProvider>
                     <Content />
-                  </OutsideProvider>
+                  </SystemSurfacesProvider>
                   <SplashController />
                   <QuestionDialog />
                   <Toast />

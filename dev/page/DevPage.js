@@ -9,7 +9,7 @@ import { Controls } from './Controls';
 const WIDE = 600;
 
 // A separate chunk, which a narrow page never loads.
-const OutsidePanel = lazy(() => import('./OutsidePanel'));
+const PreviewPanel = lazy(() => import('./PreviewPanel'));
 
 export function DevPage() {
   const isWide = useWindowDimensions().width >= WIDE;
@@ -19,7 +19,7 @@ export function DevPage() {
     <>
       <Controls services={services} relaunch={relaunch} />
       <Suspense>
-        <OutsidePanel clock={services.clock} />
+        <PreviewPanel clock={services.clock} />
       </Suspense>
     </>
   );

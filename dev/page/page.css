@@ -109,14 +109,14 @@ body:has(.background-toggle[aria-pressed='true']) > div {
   pointer-events: none;
 }
 
-.outside {
+.previews {
   left: calc(var(--phone-left) + 390px + 32px);
   box-sizing: content-box;
   width: 338px;
   padding-right: 16px;
 }
 
-.outside > h2:first-child {
+.previews > h2:first-child {
   margin-top: 0;
 }
 

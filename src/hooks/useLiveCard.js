@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { setSettings } from 'context/changes';
 import { useFeedback } from 'context/FeedbackContext';
 import { useWords } from 'context/LanguageContext';
-import { useLiveCardController } from 'context/OutsideContext';
+import { useLiveCardController } from 'context/SystemSurfacesContext';
 import { useServices } from 'context/ServicesContext';
 import { useStored } from 'context/StoreContext';
 
@@ -23,7 +23,7 @@ export function useLiveCard() {
   );
 
   /** Saves even after a refusal, so that the card starts once system settings allow it. */
-  async function enable() {
+  async function enableCard() {
     const isGranted = await requestPermission();
     const isSaved = await save(setSettings({ liveEnabled: true, liveOffered: true }));
     return { isGranted, isSaved };
@@ -33,8 +33,8 @@ export function useLiveCard() {
     isEnabled,
     isBlocked,
     blockedMessage: t(`liveCard.blocked.${liveCard.permissionName}`),
-    enable,
-    disable: () => save(setSettings({ liveEnabled: false, liveOffered: true })),
+    enableCard,
+    disableCard: () => save(setSettings({ liveEnabled: false, liveOffered: true })),
     openSettings: () => liveCard.openSettings(),
   };
 }
@@ -43,14 +43,18 @@ export function useLiveCard() {
 export function useLiveCardOffer() {
   const { t } = useWords();
   const { showToast } = useFeedback();
-  const { isEnabled, isBlocked, blockedMessage, enable, disable } = useLiveCard();
+  const { isEnabled, isBlocked, blockedMessage, enableCard, disableCard } = useLiveCard();
   const isUnanswered = useStored((state) => !state.settings.liveOffered);
 
-  async function accept() {
-    const { isGranted, isSaved } = await enable();
+  async function acceptOffer() {
+    const { isGranted, isSaved } = await enableCard();
     if (!isGranted) showToast({ kind: 'failed', message: blockedMessage });
     else if (isSaved) showToast({ kind: 'done', message: t('liveCard.offer.accepted') });
   }
 
-  return { isVisible: isUnanswered && !isEnabled && !isBlocked, accept, decline: disable };
+  return {
+    isVisible: isUnanswered && !isEnabled && !isBlocked,
+    acceptOffer,
+    declineOffer: disableCard,
+  };
 }

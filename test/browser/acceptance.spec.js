@@ -1,4 +1,4 @@
-// The specification's acceptance checks. Those on the widgets and live card are in outside.spec.js.
+// The specification's acceptance checks. Those on the widgets and live card are in systemSurfaces.spec.js.
 
 import { expect, expectMoments, test } from './fixtures';
 

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { visitAllScreens } from '../../dev/browser/tour';
+import { visitAllScreens } from '../../dev/browser/visitAllScreens';
 import { expect, test } from './fixtures';
 
 const LONGEST_NAMES_SQL = `

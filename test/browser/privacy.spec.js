@@ -1,4 +1,4 @@
-import { visitAllScreens } from '../../dev/browser/tour';
+import { visitAllScreens } from '../../dev/browser/visitAllScreens';
 import { expect, test } from './fixtures';
 
 /** Runs in the page. Returns all text, accessibility labels and input values, hidden ones too. */

@@ -2,7 +2,7 @@
 
 import { toActivityProps, toWidgetProps } from 'widgets/ios/layoutProps';
 
-import { createCardContent, createSnapshot } from '../outside/fixtures';
+import { createCardContent, createSnapshot } from '../systemSurfaces/fixtures';
 import { instantOf } from '../support/plans';
 import { concatenateFiles, findCaptures, readText } from './support/files';
 import { buildRuntimeScript, listNodes, loadLayout } from './support/widgetRuntime';

@@ -11,7 +11,7 @@ import { STRINGS } from 'locales';
 import { GRADIENTS, PALETTES } from 'theme/palette';
 import { HOME_URL } from 'widgets/homeUrl';
 
-import { createSnapshot } from '../outside/fixtures';
+import { createSnapshot } from '../systemSurfaces/fixtures';
 import { concatenateFiles, findCaptures, listFiles, readText } from './support/files';
 
 const IOS_DIRECTORY = 'modules/fenfall-native/ios';

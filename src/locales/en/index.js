@@ -1,6 +1,6 @@
 export * from './common';
 export * from './home';
-export * from './outside';
 export * from './schedule';
 export * from './settings';
+export * from './systemSurfaces';
 export * from './tools';

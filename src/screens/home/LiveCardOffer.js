@@ -5,7 +5,7 @@ import { useLiveCardOffer, useWords } from 'hooks';
 
 export function LiveCardOffer() {
   const { t } = useWords();
-  const { isVisible, accept, decline } = useLiveCardOffer();
+  const { isVisible, acceptOffer, declineOffer } = useLiveCardOffer();
   if (!isVisible) return null;
 
   return (
@@ -20,9 +20,9 @@ export function LiveCardOffer() {
           variant="plain"
           className="flex-1"
           label={t('liveCard.offer.decline')}
-          onPress={decline}
+          onPress={declineOffer}
         />
-        <Button className="flex-1" label={t('liveCard.offer.accept')} onPress={accept} />
+        <Button className="flex-1" label={t('liveCard.offer.accept')} onPress={acceptOffer} />
       </View>
     </Card>
   );

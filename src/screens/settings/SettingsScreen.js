@@ -66,7 +66,8 @@ function WorkRows() {
 
 function PrivacyRows() {
   const { t } = useWords();
-  const { isEnabled, isBlocked, blockedMessage, enable, disable, openSettings } = useLiveCard();
+  const { isEnabled, isBlocked, blockedMessage, enableCard, disableCard, openSettings } =
+    useLiveCard();
   const hideOnBackground = useSetting('hideLiveOnBackground');
   return (
     <RowCard>
@@ -88,7 +89,7 @@ function PrivacyRows() {
           title={t('liveCard.title')}
           subtitle={t('liveCard.description')}
           isOn={isEnabled}
-          onChange={isEnabled ? disable : enable}
+          onChange={isEnabled ? disableCard : enableCard}
         />
       )}
       {!isBlocked && (

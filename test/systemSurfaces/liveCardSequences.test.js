@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { setSettings } from 'context/changes';
-import { createLiveCardController } from 'context/outside/liveCardController';
+import { createLiveCardController } from 'context/systemSurfaces/liveCardController';
 
 import { SEEDED } from '../support/arbitraries';
 import { inShanghai } from '../support/plans';

@@ -1,15 +1,15 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
-import { createLiveCardController } from './outside/liveCardController';
-import { startSnapshotWriter } from './outside/snapshotWriter';
+import { createLiveCardController } from './systemSurfaces/liveCardController';
+import { startSnapshotWriter } from './systemSurfaces/snapshotWriter';
 import { useServices } from './ServicesContext';
 import { useAppStore } from './StoreContext';
 import { useTicker } from './TickContext';
 
 const LiveCardContext = createContext(null);
 
-/** Keeps the widgets and the live card current. Both subscribe to the stores and cause no render. */
-export function OutsideProvider({ children }) {
+/** Syncs the system surfaces (widgets and live card) from the stores, without rendering. */
+export function SystemSurfacesProvider({ children }) {
   const { liveCard, locale, storeSnapshot } = useServices();
   const store = useAppStore();
   const ticker = useTicker();

@@ -1,5 +1,5 @@
 import { setOverride, setSettings } from 'context/changes';
-import { createLiveCardController } from 'context/outside/liveCardController';
+import { createLiveCardController } from 'context/systemSurfaces/liveCardController';
 
 import { createTestLiveCard } from '../standIns/liveCard';
 import { holidayOn, hourly, inShanghai, instantOf, planWith } from '../support/plans';

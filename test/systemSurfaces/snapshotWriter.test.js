@@ -1,5 +1,5 @@
 import { setOverride, setPay, setSchedule, setSettings } from 'context/changes';
-import { startSnapshotWriter } from 'context/outside/snapshotWriter';
+import { startSnapshotWriter } from 'context/systemSurfaces/snapshotWriter';
 import { DEFAULT_SCHEDULE } from 'engine/schedule/plan';
 
 import { holidayOn, hourly, hours, weekOf } from '../support/plans';

@@ -17,7 +17,7 @@ const renderWidget = compileLayout(PayWidget);
 const readNow = (clock) => Math.floor(clock.nowMs() / 1000);
 
 /** The iOS layouts, drawn from the app's last snapshot and card. They run while the app is stopped. */
-export default function OutsidePanel({ clock }) {
+export default function PreviewPanel({ clock }) {
   const { card, snapshotJson } = useStore(systemStore);
   const [now, setNow] = useState(() => readNow(clock));
 
@@ -27,7 +27,7 @@ export default function OutsidePanel({ clock }) {
   }, [clock]);
 
   return (
-    <aside className="panel outside" aria-label="Outside the app">
+    <aside className="panel previews" aria-label="Outside the app">
       <NowContext value={now}>
         <h2 lang="en">Widgets</h2>
         {snapshotJson && <Widgets snapshotJson={snapshotJson} now={now} />}

@@ -94,7 +94,7 @@ test('a reset ends the card and clears the widgets', async ({ app }) => {
 test('a page under 600 wide does not load the previews', async ({ app, page }) => {
   const requestedUrls = [];
   page.on('request', (request) => requestedUrls.push(request.url()));
-  const listPreviewUrls = () => requestedUrls.filter((url) => url.includes('OutsidePanel'));
+  const listPreviewUrls = () => requestedUrls.filter((url) => url.includes('PreviewPanel'));
 
   await page.setViewportSize({ width: 599, height: 900 });
   await app.onboard();
