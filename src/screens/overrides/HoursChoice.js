@@ -26,6 +26,7 @@ export function HoursChoice({ draft, onChange }) {
         {choices.map(({ segments, useWeekday = null, ...chipProps }) => (
           <Chip
             key={chipProps.label}
+            widthClass="min-w-11"
             {...chipProps}
             onPress={() => onChange({ useWeekday, hours: draftOf(segments) })}
           />

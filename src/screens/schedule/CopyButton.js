@@ -50,7 +50,6 @@ export function CopyButton({ day: { kind, days, position }, copyTo, onChange }) 
             <Chip
               key={other}
               role="checkbox"
-              widthClass="min-w-[28%]"
               label={labels.patternDay({ kind, position: other })}
               isChosen={ticked.includes(other)}
               onPress={() => toggle(other)}
