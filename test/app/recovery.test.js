@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { NewerDatabaseError } from 'services/storage/errors';
 
 import { failNextTransaction } from '../support/interactions';
-import { launch, onboardedServices, press, startApp } from '../support/launch';
+import { launch, createOnboardedServices, press, startApp } from '../support/launch';
 
 async function launchWithOpenError(error) {
-  const services = await onboardedServices();
+  const services = await createOnboardedServices();
   jest.spyOn(services.storage, 'open').mockRejectedValueOnce(error);
   await startApp(services);
 }

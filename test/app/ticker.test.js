@@ -5,7 +5,7 @@ import { startSlack } from 'context/changes';
 
 import {
   launch,
-  onboardedServices,
+  createOnboardedServices,
   passSeconds,
   press,
   setTime,
@@ -27,7 +27,7 @@ async function launchCountingRenders(setUp) {
       {children}
     </Profiler>
   );
-  return { onRender, app: await startApp(await onboardedServices(setUp), { wrapper }) };
+  return { onRender, app: await startApp(await createOnboardedServices(setUp), { wrapper }) };
 }
 
 test('the amount and the countdown move every second', async () => {

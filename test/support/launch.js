@@ -1,8 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { finishOnboarding, setPay, setSettings, together } from 'context/changes';
-import { DEFAULT_SCHEDULE } from 'engine/schedule/plan';
-import { wordsIn } from 'locales';
 import { deviceTimePicker } from 'services/timePicker';
 
 import App from '../../App';
@@ -11,7 +8,8 @@ import { createTestClock } from '../standIns/clock';
 import { createTestHomeLink } from '../standIns/homeLink';
 import { createTestLiveCard } from '../standIns/liveCard';
 import { createMemoryStorage } from '../standIns/memoryStorage';
-import { inShanghai, SALARY } from './plans';
+import { seedOnboardedStorage } from './onboarding';
+import { inShanghai } from './plans';
 
 export const createServices = ({ at = '2027-01-11 10:00', ...replaced } = {}) => ({
   storage: createMemoryStorage(),
@@ -26,22 +24,15 @@ export const createServices = ({ at = '2027-01-11 10:00', ...replaced } = {}) =>
   ...replaced,
 });
 
-/** Services whose storage is already past onboarding. `pay: null` is having skipped it. */
-export async function onboardedServices({
-  pay = SALARY,
+export async function createOnboardedServices({
+  pay,
   schedule,
-  settings = {},
-  changes = [],
-  ...rest
+  settings,
+  changes,
+  ...serviceOptions
 } = {}) {
-  const services = createServices(rest);
-  const setUp = together([
-    finishOnboarding({ ...DEFAULT_SCHEDULE, ...schedule }, wordsIn('en').t),
-    ...(pay ? [setPay(pay)] : []),
-    setSettings(settings),
-    ...changes,
-  ]);
-  await services.storage.transact((tables) => setUp(tables, {}));
+  const services = createServices(serviceOptions);
+  await seedOnboardedStorage(services.storage, { pay, schedule, settings, changes });
   return services;
 }
 
@@ -54,7 +45,7 @@ export async function startApp(services, options) {
   return services;
 }
 
-export const launch = async (setUp) => startApp(await onboardedServices(setUp));
+export const launch = async (setUp) => startApp(await createOnboardedServices(setUp));
 
 /** Kills the app and opens it again. */
 export function relaunch(services) {

@@ -1,7 +1,5 @@
-import { finishOnboarding, setPay, setSettings, together } from 'context/changes';
 import { createAppStore } from 'context/store';
 import { createTicker } from 'context/ticker';
-import { DEFAULT_SCHEDULE } from 'engine/schedule/plan';
 import { createCalendar } from 'engine/work/calendar';
 import { wordsIn } from 'locales';
 import { buildCardContent } from 'widgets/cardContent';
@@ -10,7 +8,8 @@ import { buildSnapshot } from 'widgets/snapshot';
 import { createTestAppState } from '../standIns/appState';
 import { createTestClock } from '../standIns/clock';
 import { createMemoryStorage } from '../standIns/memoryStorage';
-import { inShanghai, instantOf, planWith, SALARY } from '../support/plans';
+import { seedOnboardedStorage } from '../support/onboarding';
+import { inShanghai, instantOf, planWith } from '../support/plans';
 
 /** Matches a displayed amount, such as '¥125.00'. */
 export const AMOUNT_PATTERN = /¥\s?\d/;
@@ -41,22 +40,16 @@ export const findEntry = ({ timeline }, now) =>
   timeline.findLast(({ startEpoch }) => startEpoch <= now);
 
 /** The stores of a running, onboarded app at 10:00 on a Monday, without React. */
-export async function createSources(settings = {}) {
+export async function createSources(settings) {
   const services = {
     storage: createMemoryStorage(),
     clock: createTestClock(inShanghai('2027-01-11 10:00')),
     appState: createTestAppState(),
     locale: { languages: () => ['en'], region: () => 'GB' },
   };
+  await seedOnboardedStorage(services.storage, { settings });
   const store = createAppStore(services);
   await store.open();
-  await store.commit(
-    together([
-      finishOnboarding(DEFAULT_SCHEDULE, wordsIn('en').t),
-      setPay(SALARY),
-      setSettings(settings),
-    ]),
-  );
   const ticker = createTicker(services);
   ticker.run();
   return { ...services, store, ticker };

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestLiveCard } from '../../standIns/liveCard';
+import { openSetting } from '../../support/interactions';
 import {
   launch,
-  onboardedServices,
+  createOnboardedServices,
   press,
   relaunch,
   startApp,
@@ -121,8 +122,7 @@ describe('a widget tap', () => {
 
   test('asks before it discards an edited form', async () => {
     const { homeLink } = await launch();
-    await press('Settings');
-    await press(/^Pay/);
+    await openSetting(/^Pay/);
     await type('Pay a month', '30000');
     await step(homeLink.tapWidget);
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -131,7 +131,7 @@ describe('a widget tap', () => {
 
 describe('when the database fails to open', () => {
   async function launchWithFailedDatabase() {
-    const services = await onboardedServices({ settings: { liveEnabled: true } });
+    const services = await createOnboardedServices({ settings: { liveEnabled: true } });
     services.liveCard.cards = [{ amount: '¥125.00' }];
     jest.spyOn(services.storage, 'open').mockRejectedValueOnce(new Error('not a database'));
     return startApp(services);
